@@ -1,0 +1,20 @@
+import { KEY_PREFIX } from "./keys";
+
+// Browsers offer locks and persistence only on https and localhost.
+
+export const withStorageLock = <T>(operation: () => Promise<T>): Promise<T> =>
+  isSecureContext ? navigator.locks.request(`${KEY_PREFIX}storage`, operation) : operation();
+
+/** Calls back when another tab has written or cleared Saltmark's data. */
+export function onOutsideChange(listener: () => void): () => void {
+  const onStorage = ({ key }: StorageEvent) => {
+    if (key === null || key.startsWith(KEY_PREFIX)) listener();
+  };
+  addEventListener("storage", onStorage);
+  return () => removeEventListener("storage", onStorage);
+}
+
+/** Without this, a browser may clear the only copy of the data when the disk runs low. */
+export function askToKeepStorage(): void {
+  if (isSecureContext) void navigator.storage.persist();
+}
