@@ -1,0 +1,1 @@
+export { SweepingArc as ArcFill } from "./SweepingArc";
