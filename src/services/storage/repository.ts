@@ -6,8 +6,8 @@ import { undoUnfinishedWrite, writeAtomically } from "./atomicWrite";
 import { encode } from "./encode";
 import { eraseStorage, finishInterruptedErase } from "./erase";
 import { keyOf, PARTS, type KeyValueStore, type Part } from "./keys";
-import { withStorageLock } from "./sharedStorage";
 import { EMPTY_SNAPSHOT, readSnapshot, salvageSnapshot, withPart, type Snapshot } from "./snapshot";
+import { runWithStorageLock } from "./storageLock";
 
 const differingParts = (a: Library, b: Library) => PARTS.filter((part) => a[part] !== b[part]);
 
@@ -16,10 +16,10 @@ export function createRepository(storage: KeyValueStore) {
   let stored = EMPTY_SNAPSHOT;
   let queue: Promise<unknown> = Promise.resolve();
 
-  function inTurn<T>(operation: () => Promise<T>): Promise<T> {
-    const outcome = queue.then(() => withStorageLock(operation));
-    queue = outcome.catch(() => {});
-    return outcome;
+  function enqueueOperation<T>(operation: () => Promise<T>): Promise<T> {
+    const result = queue.then(() => runWithStorageLock(operation));
+    queue = result.catch(() => {});
+    return result;
   }
 
   async function write(library: Library, parts: Part[]): Promise<void> {
@@ -57,12 +57,12 @@ export function createRepository(storage: KeyValueStore) {
   }
 
   return {
-    load: () => inTurn(() => apply(() => ({}))),
+    load: () => enqueueOperation(() => apply(() => ({}))),
     /** Resolves once the change is stored. If it rejects, nothing has changed. */
-    update: (change: Change) => inTurn(() => apply(change)),
-    salvage: () => inTurn(() => salvageSnapshot(storage)),
+    update: (change: Change) => enqueueOperation(() => apply(change)),
+    salvage: () => enqueueOperation(() => salvageSnapshot(storage)),
     erase: () =>
-      inTurn(async () => {
+      enqueueOperation(async () => {
         await eraseStorage(storage);
         stored = EMPTY_SNAPSHOT;
       }),

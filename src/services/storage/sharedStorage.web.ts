@@ -1,10 +1,5 @@
 import { KEY_PREFIX } from "./keys";
 
-// Browsers offer locks and persistence only on https and localhost.
-
-export const withStorageLock = <T>(operation: () => Promise<T>): Promise<T> =>
-  isSecureContext ? navigator.locks.request(`${KEY_PREFIX}storage`, operation) : operation();
-
 /** Calls back when another tab has written or cleared Saltmark's data. */
 export function onOutsideChange(listener: () => void): () => void {
   const onStorage = ({ key }: StorageEvent) => {
