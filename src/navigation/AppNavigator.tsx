@@ -4,15 +4,16 @@ import { useMemo } from "react";
 import { useScheme } from "../contexts/ThemeContext";
 import { DISCLAIMER_VERSION } from "../features/common/components/DisclaimerCards";
 import { DisclaimerScreen } from "../features/onboarding/screens/DisclaimerScreen";
-import { SourcesScreen } from "../features/onboarding/screens/SourcesScreen";
 import { useSync } from "../hooks/useSync";
 import { useLibraryStore } from "../store/useLibraryStore";
 import { PALETTES, type Scheme } from "../theme";
 import type { RootRoutes } from "../types/routes";
 import { linkingFrom } from "./addresses";
+import { getSecondaryScreen, preloadSecondaryScreens } from "./screenLoader";
 import { Tabs } from "./Tabs";
 
 const Root = createNativeStackNavigator<RootRoutes>();
+const SourcesScreen = getSecondaryScreen("SourcesScreen");
 
 const navigationTheme = (scheme: Scheme) => ({
   ...DefaultTheme,
@@ -35,6 +36,7 @@ export function AppNavigator({ startAtHome }: { startAtHome: boolean }) {
     <NavigationContainer
       theme={theme}
       linking={linking}
+      onReady={preloadSecondaryScreens}
       initialState={startAtHome ? { routes: [{ name: home }] } : undefined}
       documentTitle={{
         formatter: (options, route) => `${options?.title ?? route?.name} · Saltmark`,

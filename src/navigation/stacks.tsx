@@ -1,18 +1,20 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { HistoryScreen } from "../features/history/screens/HistoryScreen";
-import { SessionScreen } from "../features/history/screens/SessionScreen";
 import { PlannerScreen } from "../features/planner/screens/PlannerScreen";
 import { ResultsScreen } from "../features/planner/screens/ResultsScreen";
-import { ProductFactsScreen } from "../features/products/screens/ProductFactsScreen";
-import { ProductsScreen } from "../features/products/screens/ProductsScreen";
 import { FirstProfileScreen } from "../features/profiles/screens/FirstProfileScreen";
 import { ProfileEditorScreen } from "../features/profiles/screens/ProfileEditorScreen";
-import { SweatTestEditorScreen } from "../features/sweat-test/screens/SweatTestEditorScreen";
-import { SweatTestScreen } from "../features/sweat-test/screens/SweatTestScreen";
-import { SweatTestsScreen } from "../features/sweat-test/screens/SweatTestsScreen";
-import { SweatTestStepScreen } from "../features/sweat-test/screens/SweatTestStepScreen";
 import { useActiveProfile } from "../hooks/useLibrary";
 import type { HistoryRoutes, PlannerProps, PlannerRoutes, ProductsRoutes } from "../types/routes";
+import { getSecondaryScreen } from "./screenLoader";
+
+const HistoryScreen = getSecondaryScreen("HistoryScreen");
+const SessionScreen = getSecondaryScreen("SessionScreen");
+const ProductFactsScreen = getSecondaryScreen("ProductFactsScreen");
+const ProductsScreen = getSecondaryScreen("ProductsScreen");
+const SweatTestEditorScreen = getSecondaryScreen("SweatTestEditorScreen");
+const SweatTestScreen = getSecondaryScreen("SweatTestScreen");
+const SweatTestsScreen = getSecondaryScreen("SweatTestsScreen");
+const SweatTestStepScreen = getSecondaryScreen("SweatTestStepScreen");
 
 const Planner = createNativeStackNavigator<PlannerRoutes>();
 const Products = createNativeStackNavigator<ProductsRoutes>();
