@@ -8,7 +8,7 @@ interface StackProps extends ViewProps {
 }
 
 export function Stack({ gap = "gap", fill, style, ...props }: StackProps) {
-  return <View {...props} style={[{ gap: SPACE[gap] }, fill && styles.fill, style]} />;
+  return <View {...props} style={[gapStyles[gap], fill && styles.fill, style]} />;
 }
 
 /** With `wrap`, children that don't fit, as with large text, move to the next line. */
@@ -20,6 +20,11 @@ export function Row({
 }: StackProps & { wrap?: boolean; top?: boolean }) {
   return <Stack {...props} style={[styles.row, wrap && styles.wrap, top && styles.top, style]} />;
 }
+
+// Registered styles are compiled once; an inline style is processed on every render.
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(SPACE).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from "react-native";
-import { usePalette } from "../contexts/ThemeContext";
+import { themedStyles } from "../hooks/themedStyles";
 import { TYPE, type ColorRole } from "../theme";
 
 interface TextProps extends NativeTextProps {
@@ -18,13 +18,14 @@ export function Text({
   style,
   ...props
 }: TextProps) {
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       {...props}
       style={[
         variants[variant],
         styles.bounded,
-        { color: usePalette()[color] },
+        colorStyles[color],
         centered && styles.centered,
         fill && styles.fill,
         style,
@@ -43,6 +44,10 @@ export function Hint(props: TextProps) {
 }
 
 const variants = StyleSheet.create(TYPE);
+
+const useColorStyles = themedStyles((palette) =>
+  Object.fromEntries(Object.entries(palette).map(([role, color]) => [role, { color }])),
+);
 
 const styles = StyleSheet.create({
   bounded: { flexShrink: 1, minWidth: 0, maxWidth: "100%" },

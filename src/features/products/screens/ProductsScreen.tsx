@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import type { Category } from "../../../models";
 import { productFilter } from "../../../services/catalogue";
 import type { ProductsProps } from "../../../types/routes";
@@ -9,7 +9,6 @@ import {
   Hint,
   ListScreen,
   SearchIcon,
-  TextField,
   type Choices,
 } from "../../../ui";
 import { countOf } from "../../../utils/text";
@@ -17,6 +16,7 @@ import { ProfileSwitcher } from "../../common/components/ProfileSwitcher";
 import { CompareBar } from "../components/CompareBar";
 import { NoTargetNotice } from "../components/NoTargetNotice";
 import { ProductRow } from "../components/ProductRow";
+import { SearchField } from "../components/SearchField";
 import { useMatches } from "../hooks/useMatches";
 import { useSelection } from "../hooks/useSelection";
 
@@ -35,17 +35,19 @@ export function ProductsScreen({ navigation }: ProductsProps<"Products">) {
   const selection = useSelection();
   const [query, setQuery] = useState("");
   const [category, setCategory] = useState<Category | "all">("all");
-  const searched = useDeferredValue(query);
-  const shown = useMemo(() => {
-    const isWanted = productFilter(searched, category);
-    return listings.filter(({ product }) => isWanted(product));
-  }, [listings, searched, category]);
+  // Changing the key remounts SearchField, which clears its text.
+  const [searchFieldKey, setSearchFieldKey] = useState(0);
+  const filteredListings = useMemo(() => {
+    const matchesFilter = productFilter(query, category);
+    return listings.filter(({ product }) => matchesFilter(product));
+  }, [listings, query, category]);
   const open = useCallback(
     (ids: string) => navigation.navigate("ProductFacts", { ids }),
     [navigation],
   );
 
-  function showAll() {
+  function resetFilters() {
+    setSearchFieldKey(searchFieldKey + 1);
     setQuery("");
     setCategory("all");
   }
@@ -57,13 +59,7 @@ export function ProductsScreen({ navigation }: ProductsProps<"Products">) {
       corner={<ProfileSwitcher />}
       aside={
         <>
-          <TextField
-            label="Search"
-            placeholder="Brand or product"
-            autoCapitalize="none"
-            value={query}
-            onChange={setQuery}
-          />
+          <SearchField key={searchFieldKey} onQueryChange={setQuery} />
           <ChoiceGroup
             chips
             label="Category"
@@ -72,10 +68,10 @@ export function ProductsScreen({ navigation }: ProductsProps<"Products">) {
             onChange={setCategory}
           />
           {!plan && <NoTargetNotice />}
-          <Hint aria-live="polite">{`${countOf(shown.length, "product")}. Tick two or three to compare.`}</Hint>
+          <Hint aria-live="polite">{`${countOf(filteredListings.length, "product")}. Tick two or three to compare.`}</Hint>
         </>
       }
-      items={shown}
+      items={filteredListings}
       keyOf={({ product }) => product.id}
       renderItem={(listing) => {
         const selected = selection.ids.includes(listing.product.id);
@@ -95,7 +91,7 @@ export function ProductsScreen({ navigation }: ProductsProps<"Products">) {
           title="No products match"
           text="Try fewer words, or another category."
         >
-          <Button kind="secondary" label="Show all products" onPress={showAll} />
+          <Button kind="secondary" label="Show all products" onPress={resetFilters} />
         </EmptyState>
       }
       footer={
