@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { Keyboard } from "react-native";
 import type { FieldErrors } from "../utils/reading";
 
 interface Focusable {
@@ -48,15 +49,16 @@ export function useForm<Entries>(
     register: (control) => void controls.set(name, control),
   });
 
-  /** Whether the named fields, or all of them, are free of errors. */
-  function check(
+  /** Returns whether the fields in `names` (default: all) are valid, and focuses the first invalid one. */
+  function validateFields(
     names: readonly (keyof Entries)[] = Object.keys(errors) as (keyof Entries)[],
   ): boolean {
     const firstInvalid = names.find((name) => errors[name]);
     setShowErrors(firstInvalid !== undefined);
-    if (firstInvalid !== undefined) controls.get(firstInvalid)?.focus();
+    if (firstInvalid === undefined) Keyboard.dismiss();
+    else controls.get(firstInvalid)?.focus();
     return firstInvalid === undefined;
   }
 
-  return { field, check };
+  return { field, validateFields };
 }

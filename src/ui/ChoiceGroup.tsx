@@ -1,11 +1,12 @@
-import { useImperativeHandle } from "react";
-import { Platform } from "react-native";
+import { useImperativeHandle, useRef } from "react";
+import { Keyboard, Platform, View } from "react-native";
 import { themedStyles } from "../hooks/themedStyles";
 import { useArrowKeys } from "../hooks/useArrowKeys";
 import type { FieldProps } from "../hooks/useForm";
 import { RADIUS, SPACE, TEXT_SCALE } from "../theme";
 import { ErrorText } from "./ErrorText";
-import { Row, Stack } from "./Layout";
+import { Row } from "./Layout";
+import { useScrollIntoView } from "./screen/FormScrollView";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -26,12 +27,20 @@ export function ChoiceGroup<Value extends string>(props: ChoiceGroupProps<Value>
   const options = Object.keys(choices) as Value[];
   const tabStop = value === null ? 0 : options.indexOf(value);
   const arrows = useArrowKeys(options.length, (index) => onChange(options[index] as Value));
-  useImperativeHandle(register, () => ({ focus: () => arrows.focus(tabStop) }));
+  const containerRef = useRef<View>(null);
+  const scrollIntoView = useScrollIntoView();
+  useImperativeHandle(register, () => ({
+    focus() {
+      Keyboard.dismiss();
+      arrows.focus(tabStop);
+      scrollIntoView(containerRef.current);
+    },
+  }));
   // Three cards share a line on a phone; two or four go in pairs.
   const shape = chips ? styles.chip : [styles.card, options.length === 3 && styles.third];
 
   return (
-    <Stack gap="tight">
+    <View ref={containerRef} style={styles.container}>
       {!chips && <Text variant="strong">{label}</Text>}
       <Row wrap gap="small" role="radiogroup" aria-label={label}>
         {options.map((option, index) => {
@@ -60,11 +69,12 @@ export function ChoiceGroup<Value extends string>(props: ChoiceGroupProps<Value>
         })}
       </Row>
       <ErrorText message={error} />
-    </Stack>
+    </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
+  container: { gap: SPACE.tight },
   option: {
     paddingVertical: SPACE.small,
     borderWidth: 1,
@@ -77,7 +87,7 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: SPACE.gap,
     borderRadius: RADIUS.field,
   },
-  third: { flexBasis: 90 * TEXT_SCALE },
+  third: { flexBasis: 86 * TEXT_SCALE },
   chip: { paddingHorizontal: SPACE.card, borderRadius: RADIUS.pill },
   bare: { alignItems: "center", justifyContent: "center" },
   chosen: { borderColor: colors.brand, backgroundColor: colors.brand },

@@ -40,6 +40,7 @@ function createFormatter(units: Units) {
       return `${min === max ? "up to " : `${min}–`}${max} ${UNITS.millilitres[units].symbol}`;
     },
     rateUnit,
+    sweatRateValue: rateFigure,
     sweatRate: (lph: number) => `${rateFigure(lph)} ${rateUnit}`,
     sweatRateRange: (minLph: number, maxLph: number) =>
       `${rateFigure(minLph)}–${rateFigure(maxLph)} ${rateUnit}`,

@@ -95,3 +95,11 @@ test("each profile added from another tab becomes the active profile", async ({ 
     await app.selectTab("Products");
   }
 });
+
+test("a missing radio selection is scrolled into view on a small phone", async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.openPath("/", { profiles: [] });
+  await app.fillFields({ Name: "Alex", "Body mass": "70" });
+  await app.clickButton("Save profile");
+  await expect(app.alert).toBeInViewport({ ratio: 1 });
+});

@@ -1,7 +1,8 @@
 import type { PropsWithChildren } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useWindowSize } from "../../hooks/useWindowSize";
 import { SPACE } from "../../theme";
+import { FormScrollView } from "./FormScrollView";
 import { Frame, type FrameProps } from "./Frame";
 import { Hero, type HeroProps } from "./Hero";
 import { Measure } from "./Measure";
@@ -12,13 +13,13 @@ export function Screen({ footer, standalone, children, ...hero }: PropsWithChild
   const { isShort } = useWindowSize();
   return (
     <Frame footer={!isShort && footer} standalone={standalone} wide={hero.wide}>
-      <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="interactive">
+      <FormScrollView>
         <Hero {...hero} />
         <Measure wide={hero.wide} style={styles.body}>
           {children}
           {isShort && footer}
         </Measure>
-      </ScrollView>
+      </FormScrollView>
     </Frame>
   );
 }

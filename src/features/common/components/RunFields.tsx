@@ -34,7 +34,7 @@ export function RunFields({ field, weatherFill }: RunFieldsProps) {
         {...duration}
       />
       <Row wrap>
-        <View style={styles.half}>
+        <View style={[styles.column, styles.temperatureColumn]}>
           <NumberField
             label="Temperature"
             quantity={TEMPERATURE}
@@ -42,7 +42,7 @@ export function RunFields({ field, weatherFill }: RunFieldsProps) {
             {...field("tempC")}
           />
         </View>
-        <View style={styles.half}>
+        <View style={styles.column}>
           <NumberField
             label="Humidity"
             quantity={HUMIDITY}
@@ -58,5 +58,7 @@ export function RunFields({ field, weatherFill }: RunFieldsProps) {
 }
 
 const styles = StyleSheet.create({
-  half: { flexGrow: 1, flexBasis: 130 * TEXT_SCALE, maxWidth: "100%" },
+  column: { flexGrow: 1, flexBasis: 108 * TEXT_SCALE, maxWidth: "100%" },
+  // Wider, because the field also contains the sign button.
+  temperatureColumn: { flexBasis: 152 * TEXT_SCALE },
 });

@@ -15,8 +15,8 @@ export function ResultActions({ plan, onAdjust }: { plan: Plan; onAdjust(): void
     <>
       <ErrorText message={task.error} />
       <Row wrap gap="small">
-        <Button grow kind="secondary" label="Adjust" onPress={onAdjust} />
         <Button grow kind="secondary" label="See matching products" onPress={goTo.products} />
+        <Button grow kind="secondary" label="Adjust" onPress={onAdjust} />
         <Button
           grow
           icon={isSaved ? CheckIcon : undefined}

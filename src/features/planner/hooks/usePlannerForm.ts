@@ -13,7 +13,11 @@ export function usePlannerForm() {
   const [{ entries, weather }, dispatch] = useReducer(plannerReducer, INITIAL_PLANNER);
   const requests = useRef(0);
   const { values, errors } = readAll<Run>(runReadings(entries, useUnits()));
-  const { field, check } = useForm(entries, (patch) => dispatch({ type: "edited", patch }), errors);
+  const { field, validateFields } = useForm(
+    entries,
+    (patch) => dispatch({ type: "edited", patch }),
+    errors,
+  );
 
   async function fillFromWeather() {
     const request = ++requests.current;
@@ -23,7 +27,7 @@ export function usePlannerForm() {
 
   /** The workout as entered, or null once its errors are on show. */
   function submit(): Workout | null {
-    if (!check() || !values) return null;
+    if (!validateFields() || !values) return null;
     return weather.status === "found"
       ? { ...values, weatherSource: "fetched", weatherFetchedAt: weather.fetchedAt }
       : { ...values, weatherSource: "manual", weatherFetchedAt: null };

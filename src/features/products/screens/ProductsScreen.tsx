@@ -68,7 +68,10 @@ export function ProductsScreen({ navigation }: ProductsProps<"Products">) {
             onChange={setCategory}
           />
           {!plan && <NoTargetNotice />}
-          <Hint aria-live="polite">{`${countOf(filteredListings.length, "product")}. Tick two or three to compare.`}</Hint>
+          <Hint aria-live="polite">
+            {`${countOf(filteredListings.length, "product")}.`}
+            {filteredListings.length > 0 && " Tick two or three to compare."}
+          </Hint>
         </>
       }
       items={filteredListings}

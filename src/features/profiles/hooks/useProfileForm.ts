@@ -15,10 +15,11 @@ export function useProfileForm(profile: Profile | null) {
   const [id] = useState(() => profile?.id ?? newId());
   const { entries, change, isEdited } = useEntries(() => profileEntries(profile, storedUnits));
   const { values, errors } = readProfile(entries);
-  const { field, check } = useForm(entries, change, errors);
+  const { field, validateFields } = useForm(entries, change, errors);
 
   function save() {
-    if (check() && values) void task.run(() => commit(saveProfile(id, values, entries.units)));
+    if (validateFields() && values)
+      void task.run(() => commit(saveProfile(id, values, entries.units)));
   }
 
   return { field, units: entries.units, save, isEdited, isSaved: task.isDone, error: task.error };

@@ -35,7 +35,8 @@ export function TestSummary({ test, profile, children }: TestSummaryProps) {
     <>
       <Card title="Your sweat rate">
         <Text variant="display" color="brand">
-          {format.sweatRate(rateLph)}
+          {format.sweatRateValue(rateLph)}
+          <Text variant="strong" color="brand">{` ${format.rateUnit}`}</Text>
         </Text>
         <Hint>{describeRun(test, format)}</Hint>
         <Text>{`${COMPARISONS[compareWithAthletes(rateLph)]} endurance athletes, who average ${format.sweatRate(mean)}, give or take ${format.sweatRate(deviation)}.`}</Text>

@@ -9,6 +9,13 @@ export function useSweatTestForm(
 ) {
   const units = useUnits();
   const { values, errors } = readSweatTest(entries, units);
-  const { field, check } = useForm(entries, change, errors);
-  return { field, units, check, errors, test: values, submit: () => (check() ? values : null) };
+  const { field, validateFields } = useForm(entries, change, errors);
+  return {
+    field,
+    units,
+    validateFields,
+    errors,
+    test: values,
+    submit: () => (validateFields() ? values : null),
+  };
 }

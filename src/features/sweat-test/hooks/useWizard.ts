@@ -53,7 +53,7 @@ export function useWizard(profileId: string, step: number, navigation: Navigatio
   }, [isFocused]);
 
   function next() {
-    if (form.check(STEPS[step - 1]?.checks))
+    if (form.validateFields(STEPS[step - 1]?.checks))
       navigation.navigate("SweatTestStep", { step: step + 1 });
   }
 
