@@ -1,0 +1,3 @@
+import { runExpoCli } from "./expoCli";
+
+runExpoCli(["start", "dev", "--go", ...process.argv.slice(2)]);
