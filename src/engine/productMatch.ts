@@ -23,7 +23,14 @@ function scoreOf(product: Product, neededPerHour: number, fluidMaxMlh: number): 
 }
 
 function matchProduct(product: Product, context: DoseContext): ProductMatch {
-  const noPlan = { product, score: null, plannedPerHour: 0, sessionServings: 0, coveragePct: 0 };
+  const noPlan = {
+    product,
+    score: null,
+    plannedPerHour: 0,
+    requiresHalfServing: false,
+    sessionServings: 0,
+    coveragePct: 0,
+  };
   if (product.sodiumMg === 0) return { ...noPlan, neededPerHour: null, limits: [] };
 
   const { advisedSodiumMg, fluidMaxMlh } = context.result;
@@ -44,6 +51,11 @@ function matchProduct(product: Product, context: DoseContext): ProductMatch {
     score: scoreOf(product, neededPerHour, fluidMaxMlh),
     neededPerHour,
     plannedPerHour,
+    // The hourly caffeine limit is a single-dose limit, so it cannot be averaged over two hours.
+    requiresHalfServing: caps.some(
+      ({ limit, perHour }) =>
+        limit.of === "caffeineMg" && limit.per === "hour" && Math.ceil(plannedPerHour) > perHour,
+    ),
     // Rounding to one decimal must not be what takes the session past a limit.
     sessionServings: Math.min(
       roundTo(plannedPerHour * hours, SESSION_SERVING_STEP),

@@ -35,6 +35,8 @@ export interface ProductMatch {
   neededPerHour: number | null;
   /** Servings inside every limit: the only dose that is ever shown. */
   plannedPerHour: number;
+  /** True if rounding `plannedPerHour` up to whole servings would exceed the hourly caffeine limit. */
+  requiresHalfServing: boolean;
   sessionServings: number;
   /** The share of the advised sodium that the plan supplies. */
   coveragePct: number;

@@ -60,3 +60,16 @@ test("no plan for any real product and valid input passes a limit", () => {
   };
   fc.assert(fc.property(anyInput, staysInside), { seed: SEED, numRuns: 500 });
 });
+
+test.each([
+  { massKg: 30, advisedSodiumMg: 200, plannedPerHour: 0.5, requiresHalfServing: true },
+  { massKg: 55, advisedSodiumMg: 400, plannedPerHour: 1.5, requiresHalfServing: true },
+  { massKg: 70, advisedSodiumMg: 400, plannedPerHour: 1.5, requiresHalfServing: false },
+])(
+  "requiresHalfServing is $requiresHalfServing for a 100 mg caffeine gel at $massKg kg",
+  ({ massKg, advisedSodiumMg, ...expected }) => {
+    const caffeineGel = products.find(({ id }) => id === "caffeine-gel");
+    const context = { result: { advisedSodiumMg, fluidMaxMlh: 500 }, durationMin: 60, massKg };
+    expect(matchProducts([caffeineGel], context)).toMatchObject([expected]);
+  },
+);

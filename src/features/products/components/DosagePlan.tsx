@@ -27,6 +27,12 @@ export function DosagePlan({ match, plan }: { match: ProductMatch; plan: Plan })
       <Text variant="title" color="brand">
         {describeDose(match)}
       </Text>
+      {match.requiresHalfServing && (
+        <Notice
+          tone="caution"
+          text="Don’t round the half serving up: a whole one would pass your caffeine limit."
+        />
+      )}
       <Fact label="One serving" value={product.servingLabel} />
       <Fact
         label={`Session of ${formatDuration(plan.workout.durationMin)}`}

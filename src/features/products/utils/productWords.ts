@@ -36,9 +36,16 @@ export function formatNutrient(
   return nutrient === "carbsG" ? `${trimmed(amount, 1)} g` : `${trimmed(amount)} mg`;
 }
 
-export function describeDose({ product, plannedPerHour }: ProductMatch): string {
-  const needsHalving = !Number.isInteger(plannedPerHour) && UNSPLITTABLE.includes(product.category);
-  return needsHalving ? `${plannedPerHour * 2} every 2 hours` : `${plannedPerHour} per hour`;
+export function describeDose({
+  product,
+  plannedPerHour,
+  requiresHalfServing,
+}: ProductMatch): string {
+  const usesTwoHourInterval =
+    !Number.isInteger(plannedPerHour) &&
+    UNSPLITTABLE.includes(product.category) &&
+    !requiresHalfServing;
+  return usesTwoHourInterval ? `${plannedPerHour * 2} every 2 hours` : `${plannedPerHour} per hour`;
 }
 
 function describeLimit({ of, per, max }: DoseLimit, format: Formatter): string {

@@ -49,3 +49,9 @@ test("no more than three products can be compared", async () => {
   await press("Compare");
   expectShown("300 mg", "250 mg", "1000 mg", "1 every 2 hours");
 });
+
+test("a dose stays hourly if whole gels would exceed the caffeine limit", async () => {
+  await openMatches(55);
+  await press("Caffeine gel");
+  expectShown("1.5 per hour", /^Don’t round the half serving up/);
+});
