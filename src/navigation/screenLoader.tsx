@@ -1,6 +1,6 @@
 import * as secondaryScreens from "./secondaryScreens";
 
-export type SecondaryScreens = typeof secondaryScreens;
+type SecondaryScreens = typeof secondaryScreens;
 
 const screens: SecondaryScreens = secondaryScreens;
 

@@ -11,5 +11,5 @@ export const INTENSITY_CHOICES: Choices<Intensity> = {
 export const SUN_CHOICES: Choices<Sun> = {
   shade: { label: "Shade", hint: "Overcast, trees or night" },
   partial: { label: "Partial", hint: "In and out of the sun" },
-  full: { label: "Full", hint: "Direct sun throughout" },
+  full: { label: "Full", hint: "Direct sun all the way" },
 };
