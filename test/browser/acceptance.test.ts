@@ -8,7 +8,8 @@ const PRODUCT_COUNT = 148;
 async function readAllProductRows(app) {
   const rowTexts = new Set();
   await expect(async () => {
-    for (const rowText of await app.productRows.allInnerTexts()) rowTexts.add(rowText);
+    // Unlike innerText, textContent does not change if the list unmounts the row during the read.
+    for (const rowText of await app.productRows.allTextContents()) rowTexts.add(rowText);
     await app.productRows.last().scrollIntoViewIfNeeded();
     expect(rowTexts.size).toBe(PRODUCT_COUNT);
   }).toPass({ intervals: [50] });
