@@ -18,4 +18,17 @@ test("the empty state resets the search", async ({ app }) => {
   await expect(app.getHeading("No products match")).toBeVisible();
   await app.clickButton("Show all products");
   await expect(app.getText(/^148 products/)).toBeVisible();
+  await expect(app.getField("Search")).toHaveValue("");
+});
+
+test("the search text survives a tablet rotation into the two-column layout", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await app.fillFields({ Search: "naak" });
+  await expect(app.productRows).toHaveCount(3);
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await expect(page.getByRole("navigation")).toContainText("Saltmark");
+  await expect(app.getField("Search")).toHaveValue("naak");
 });

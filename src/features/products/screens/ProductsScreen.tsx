@@ -59,7 +59,7 @@ export function ProductsScreen({ navigation }: ProductsProps<"Products">) {
       corner={<ProfileSwitcher />}
       aside={
         <>
-          <SearchField key={searchFieldKey} onQueryChange={setQuery} />
+          <SearchField key={searchFieldKey} initialQuery={query} onQueryChange={setQuery} />
           <ChoiceGroup
             chips
             label="Category"
