@@ -1,11 +1,11 @@
 import { useImperativeHandle, useRef } from "react";
-import { Keyboard, Platform, View } from "react-native";
+import { Keyboard, Platform, type View } from "react-native";
 import { themedStyles } from "../hooks/themedStyles";
 import { useArrowKeys } from "../hooks/useArrowKeys";
 import type { FieldProps } from "../hooks/useForm";
 import { RADIUS, SPACE, TEXT_SCALE } from "../theme";
 import { ErrorText } from "./ErrorText";
-import { Row } from "./Layout";
+import { Row, Stack } from "./Layout";
 import { useScrollIntoView } from "./screen/FormScrollView";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -40,7 +40,7 @@ export function ChoiceGroup<Value extends string>(props: ChoiceGroupProps<Value>
   const shape = chips ? styles.chip : [styles.card, options.length === 3 && styles.third];
 
   return (
-    <View ref={containerRef} style={styles.container}>
+    <Stack ref={containerRef} gap="tight">
       {!chips && <Text variant="strong">{label}</Text>}
       <Row wrap gap="small" role="radiogroup" aria-label={label}>
         {options.map((option, index) => {
@@ -69,12 +69,11 @@ export function ChoiceGroup<Value extends string>(props: ChoiceGroupProps<Value>
         })}
       </Row>
       <ErrorText message={error} />
-    </View>
+    </Stack>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  container: { gap: SPACE.tight },
   option: {
     paddingVertical: SPACE.small,
     borderWidth: 1,

@@ -1,7 +1,9 @@
+import type { Ref } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { SPACE } from "../theme";
 
 interface StackProps extends ViewProps {
+  ref?: Ref<View>;
   gap?: keyof typeof SPACE;
   /** Takes the rest of a row. */
   fill?: boolean;
