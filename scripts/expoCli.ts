@@ -1,11 +1,10 @@
-import { spawnSync } from "node:child_process";
+import { execFileSync } from "node:child_process";
 
-/** Runs the Expo CLI in offline mode without telemetry. Exits this process if the CLI fails. */
+/** Runs the Expo CLI in offline mode without telemetry. Throws on a non-zero exit code. */
 export function runExpoCli(args: string[], extraEnv: Record<string, string> = {}): void {
-  const { status } = spawnSync(process.execPath, [require.resolve("expo/bin/cli"), ...args], {
+  execFileSync(process.execPath, [require.resolve("expo/bin/cli"), ...args], {
     stdio: "inherit",
     // Unlike the --offline flag, EXPO_OFFLINE can be combined with --localhost.
     env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...extraEnv },
   });
-  if (status !== 0) process.exit(status ?? 1);
 }

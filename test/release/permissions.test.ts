@@ -1,8 +1,8 @@
-import { execFileSync } from "node:child_process";
 import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { expect, test } from "@playwright/test";
+import { runExpoCli } from "../../scripts/expoCli";
 
 // Runs this file in one worker, so `expo prebuild` runs once.
 test.describe.configure({ mode: "default" });
@@ -19,10 +19,7 @@ test.beforeAll(() => {
   }
   symlinkSync(path.resolve("node_modules"), resolveProjectPath("node_modules"), "junction");
   // With --no-install, prebuild only generates project files and needs no platform SDK.
-  execFileSync(process.execPath, [require.resolve("expo/bin/cli"), "prebuild", "--no-install"], {
-    cwd: projectDirectory,
-    env: { ...process.env, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
-  });
+  runExpoCli(["prebuild", projectDirectory, "--no-install"], { CI: "1" });
   androidManifest = readFileSync(
     resolveProjectPath("android/app/src/main/AndroidManifest.xml"),
     "utf8",
