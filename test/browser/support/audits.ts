@@ -3,6 +3,23 @@ import { AxeBuilder } from "@axe-core/playwright";
 const MIN_TOUCH_TARGET_PX = 44;
 /** Headless Chromium can starve `requestIdleCallback` while the main thread is idle. */
 const IDLE_TIMEOUT_MS = 1000;
+/** Longer than the 50 ms interval between FlatList's render batches. */
+const DOM_STABLE_MS = 200;
+
+/** Resolves after `DOM_STABLE_MS` without an element being added or removed. */
+function waitForStableDom(page) {
+  return page.evaluate(
+    (stableMs) =>
+      new Promise((resolve) => {
+        let timer = setTimeout(resolve, stableMs);
+        new MutationObserver(() => {
+          clearTimeout(timer);
+          timer = setTimeout(resolve, stableMs);
+        }).observe(document.body, { subtree: true, childList: true });
+      }),
+    DOM_STABLE_MS,
+  );
+}
 
 /** Waits for the screen title, the fonts and React's deferred rendering. */
 export async function waitForRender(page) {
@@ -11,6 +28,7 @@ export async function waitForRender(page) {
     await document.fonts.ready;
     await new Promise((resolve) => requestIdleCallback(resolve, { timeout }));
   }, IDLE_TIMEOUT_MS);
+  await waitForStableDom(page);
 }
 
 export async function findAxeViolations(page) {
@@ -47,15 +65,13 @@ export function findClippedWords(page) {
   });
 }
 
+/** Queries and measures in one task, because an element that unmounts in between has size 0. */
 export function findUndersizedControls(page) {
-  return page
-    .locator("button, a, input, [role=radio], [role=checkbox], [role=switch], [role=tab]")
-    .filter({ visible: true })
-    .evaluateAll(
-      (controls, minSize) =>
-        controls
-          .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < minSize)
-          .map((control) => control.outerHTML),
-      MIN_TOUCH_TARGET_PX,
-    );
+  return page.evaluate((minSize) => {
+    const selector = "button, a, input, [role=radio], [role=checkbox], [role=switch], [role=tab]";
+    return [...document.querySelectorAll(selector)]
+      .filter((control) => control.checkVisibility())
+      .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < minSize)
+      .map((control) => control.outerHTML);
+  }, MIN_TOUCH_TARGET_PX);
 }
